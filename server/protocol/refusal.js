@@ -13,8 +13,8 @@ export const REFUSAL_STATUS = {
 
 /** A failed call. `reason` is a key of REFUSAL_STATUS, or 'offline' when no reply came. */
 export class Refusal extends Error {
-  constructor(reason, options) {
-    super(reason, options);
+  constructor(reason, { message = reason, ...options } = {}) {
+    super(message, options);
     this.name = 'Refusal';
     this.reason = reason;
   }

@@ -15,7 +15,8 @@ export function userCalls({ store, pushChannel }) {
   return {
     async register(identity, typedName) {
       const firstName = cleanName(typedName);
-      if (nameProblem(firstName)) throw new Refusal('invalid');
+      const problem = nameProblem(firstName);
+      if (problem) throw new Refusal('invalid', { message: `firstName: ${problem}` });
       const isNew = await store.addUser(identity.userId, hashSecret(identity.secret), firstName);
       if (!isNew) await rename(identity, firstName);
       return { pushToken: await pushChannel.register() };

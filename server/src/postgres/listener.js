@@ -1,0 +1,56 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { Client } from 'pg';
+
+import { connectionTo } from './database.js';
+
+export const CHANNEL = 'legroom';
+const HEARTBEAT_MS = 10_000;
+const RETRY_MS = 500;
+
+/** Passes every process's announcements to `hear`, over one connection that mends itself. */
+export async function listen(url, hear, log) {
+  let isClosed = false;
+  let client = await connect();
+
+  // A connection that a firewall dropped says nothing until it is used.
+  const heartbeat = setInterval(() => check(client), HEARTBEAT_MS);
+  const check = (probed) => probed.query('SELECT').catch(() => probed.end());
+
+  async function connect() {
+    const fresh = new Client({ ...connectionTo(url), application_name: 'legroom listener' });
+    fresh.on('error', () => fresh.end());
+    fresh.on('notification', ({ payload }) => hear(JSON.parse(payload)));
+    try {
+      await fresh.connect();
+      await fresh.query(`LISTEN ${CHANNEL}`);
+    } catch (error) {
+      await fresh.end();
+      throw error;
+    }
+    return fresh.once('end', reconnect);
+  }
+
+  async function reconnect() {
+    if (isClosed) return;
+    log.warn('Lost the connection to the database');
+    let fresh;
+    while (!fresh && !isClosed)
+      fresh = await sleep(RETRY_MS)
+        .then(connect)
+        .catch(() => null);
+    if (isClosed) return fresh?.end();
+    client = fresh;
+    log.info('Connected to the database again');
+    // Whatever was announced in the gap is lost, so every waiting phone has to look.
+    hear({ friendsChanged: true });
+  }
+
+  return {
+    async close() {
+      isClosed = true;
+      clearInterval(heartbeat);
+      await client.end();
+    },
+  };
+}
