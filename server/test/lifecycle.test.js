@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { test } from 'node:test';
 
 import { setStage } from './support/stage.js';
@@ -35,6 +37,9 @@ test('SIGTERM answers waiting phones, finishes requests under way and exits with
   const block = await stage.block('LOCK invites');
   const invited = api.send(ana, 'POST /invites');
   await block.untilHit();
+  // Browsers and proxies open connections ahead of need.
+  await once(connect(new URL(api.url).port, '127.0.0.1'), 'connect');
+  await api.health();
 
   const exitCode = api.stop('SIGTERM');
   assert.deepEqual((await reply).inbox, { notes: [], friendsChanged: false });

@@ -1,6 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
 import { fastify, LogController } from 'fastify';
 
+import { drainOnClose } from './draining.js';
 import { answerFailure, answerUnknownRoute } from './failures.js';
 import { routes } from './routes.js';
 import { schemas } from './schemas.js';
@@ -19,20 +20,18 @@ export function buildApp({ service, log, trustProxy = false }) {
     ajv: { customOptions: { coerceTypes: false } },
     frameworkErrors: answerFailure,
   });
-  let sweeper;
-  let isClosing = false;
 
+  drainOnClose(app);
   app.setErrorHandler(answerFailure);
   app.setNotFoundHandler(answerUnknownRoute);
 
   app.addHook('onSend', (_request, reply, _payload, next) => {
     // Callers differ only by headers, so a cache would give one's reply to another.
     reply.header('cache-control', 'no-store');
-    // A connection kept alive after its last reply would hold up the shutdown.
-    if (isClosing) reply.header('connection', 'close');
     next();
   });
 
+  let sweeper;
   app.addHook('onReady', async () => {
     const sweep = () => service.sweep().catch((err) => app.log.warn({ err }, 'Could not sweep'));
     sweeper = setInterval(sweep, SWEEP_EVERY_MS);
@@ -40,7 +39,6 @@ export function buildApp({ service, log, trustProxy = false }) {
   });
 
   app.addHook('preClose', async () => {
-    isClosing = true;
     clearInterval(sweeper);
     service.releaseWaiting();
   });

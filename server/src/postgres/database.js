@@ -26,17 +26,16 @@ export function openDatabase(url) {
   async function transaction(work) {
     const client = await pool.connect().catch(refuseIfOutage);
     const query = queryOn(client);
-    let isReusable = true;
     try {
       await query('BEGIN');
       const result = await work(query);
       await query('COMMIT');
+      client.release();
       return result;
     } catch (error) {
-      await query('ROLLBACK').catch(() => (isReusable = false));
+      // Not awaited, as a silent database would delay the refusal. An error discards the client.
+      client.query('ROLLBACK').then(() => client.release(), client.release);
       throw error;
-    } finally {
-      client.release(!isReusable);
     }
   }
 

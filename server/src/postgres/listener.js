@@ -5,7 +5,7 @@ import { Client } from 'pg';
 import { connectionTo } from './database.js';
 
 export const CHANNEL = 'legroom';
-const HEARTBEAT_MS = 10_000;
+const HEARTBEAT_MS = 5000;
 const RETRY_MS = 500;
 
 /** Passes every process's announcements to `hear`, over one connection that mends itself. */
