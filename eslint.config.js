@@ -11,8 +11,8 @@ const LAYERS = {
   contexts: ['services'],
   services: ['rules', 'constants', 'i18n'],
   platform: ['constants', 'i18n'],
-  i18n: ['rules', 'constants'],
-  rules: ['constants'],
+  rules: ['i18n', 'constants'],
+  i18n: ['constants'],
   constants: [],
 };
 
