@@ -1,0 +1,72 @@
+import { BREAK_LENGTH, MAX_PENDING_REMINDERS, SECOND } from '../constants/timing';
+
+// iOS rejects a date that has passed by the time it is read.
+const MIN_LEAD = 2 * SECOND;
+
+const isReminder = ({ kind }) => kind === 'reminder';
+
+/** Makes the phone's pending notifications match a list of requests. */
+export function createScheduler({ notifications, clock }) {
+  // Android lists requests whose alarms are gone, so only those issued by this run are trusted.
+  const trusted = new Map();
+
+  /** Resolves to whether every call succeeded. One that fails does not stop the rest. */
+  async function sync(requests) {
+    const pending = (await notifications.listPending()).filter(({ kind }) => kind !== 'friend');
+    const isPending = (request) => pending.some(({ id }) => id === request.id);
+    const unwanted = pending.filter(({ id }) => !requests.some((request) => request.id === id));
+    let room = MAX_PENDING_REMINDERS - pending.filter(isReminder).length;
+    let complete = true;
+
+    const noteFailure = () => (complete = false);
+
+    async function cancel(request) {
+      trusted.delete(request.id);
+      await notifications.cancel(request.id);
+      if (isReminder(request)) room += 1;
+    }
+
+    async function issue(request) {
+      if (isReminder(request) && !isPending(request)) {
+        while (room <= 0 && unwanted.length > 0) await cancel(unwanted.pop()).catch(noteFailure);
+        if (room <= 0) return noteFailure();
+        room -= 1;
+      }
+      trusted.delete(request.id);
+      await notifications.schedule(request);
+      trusted.set(request.id, request);
+    }
+
+    distrust((request) => !isPending(request));
+    for (const request of requests) {
+      const isInPlace = JSON.stringify(trusted.get(request.id)) === JSON.stringify(request);
+      const isTooLate = request.at < clock.now() + MIN_LEAD;
+      if (!isInPlace && !isTooLate) await issue(request).catch(noteFailure);
+    }
+    for (const request of unwanted) await cancel(request).catch(noteFailure);
+    return complete;
+  }
+
+  /** Has the next sync issue the matching requests again. */
+  function distrust(matches = () => true) {
+    for (const [id, request] of trusted) if (matches(request)) trusted.delete(id);
+  }
+
+  async function dismiss(matches) {
+    const shown = await notifications.listShown();
+    await Promise.all(shown.filter(matches).map(({ id }) => notifications.dismiss(id)));
+  }
+
+  return {
+    sync,
+    distrust,
+    dismissAll: () => dismiss(() => true),
+
+    /** When nobody is looking, a reminder that has only just arrived is left to be seen. */
+    dismissSpent: ({ attended }) =>
+      dismiss((shown) => {
+        const isOld = clock.now() - shown.deliveredAt > BREAK_LENGTH;
+        return isReminder(shown) ? attended || isOld : shown.kind === 'chime' && isOld;
+      }),
+  };
+}
