@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { radius, space } from '../../constants/theme';
+import { Action } from './Action';
+import { Announced } from './Announced';
+import { Glyph } from './Glyph';
+import { flex, Row } from './Row';
+
+const TONES = {
+  warning: { ground: 'tertiaryContainer', ink: 'onTertiaryContainer' },
+  go: { ground: 'secondaryContainer', ink: 'onSecondaryContainer' },
+};
+
+/** A banner, with at most one thing to do about it. */
+export function Notice({ icon = 'alert-circle-outline', kind = 'warning', text, action, onPress }) {
+  const { ground, ink } = TONES[kind];
+  const backgroundColor = useTheme().colors[ground];
+  return (
+    <Row wrap gap={0} style={[styles.notice, { backgroundColor }]}>
+      <Row style={styles.message}>
+        <Glyph icon={icon} tone={ink} />
+        <Announced variant="bodyMedium" tone={ink} style={flex.shrink}>
+          {text}
+        </Announced>
+      </Row>
+      {action && (
+        <View style={styles.action}>
+          <Action mode="text" tone={ink} label={action} onPress={() => onPress()} />
+        </View>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: radius.card, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  message: { flexShrink: 1, padding: space.sm },
+  action: { marginLeft: 'auto', maxWidth: '100%' },
+});
