@@ -1,0 +1,13 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions, PHONE } from './e2e/support/browser.mjs';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/setup.mjs',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: { ...PHONE, launchOptions, actionTimeout: 15_000 },
+});
