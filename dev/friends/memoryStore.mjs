@@ -72,9 +72,11 @@ export function createMemoryStore() {
     deleteUnusedInvite: async (userId) => deleteInvites(isUnusedBy(userId)),
     deleteInvitesExpiredBy: async (time) => deleteInvites((invite) => invite.expiresAt <= time),
 
-    async holdNote(userId, note) {
-      const link = linksOf(userId).get(note.fromUserId);
-      if (link && link.note?.id !== note.id) link.note = note;
+    async holdNote(userIds, note) {
+      for (const userId of userIds) {
+        const link = linksOf(userId).get(note.fromUserId);
+        if (link && link.note?.id !== note.id) link.note = note;
+      }
     },
     listNotes: async (userId, sentAfter) =>
       Array.from(linksOf(userId).values(), (link) => link.note)

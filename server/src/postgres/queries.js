@@ -41,11 +41,13 @@ const SQL = {
   deleteUnusedInvite: 'DELETE FROM invites WHERE created_by = $1 AND redeemed_by IS NULL',
   sweepInvites: sweepOf('invites', 'expires_at'),
 
-  // Inserts nothing if the link has just ended, and leaves a retried note's time as it was.
+  // Skips a link that has just ended, and leaves a retried note's time as it was.
+  // The sender is locked before their links, as in every transaction that ends one.
   holdNote: `
     INSERT INTO notes (recipient_id, sender_id, event_id, sent_at, text)
     SELECT user_id, friend_id, $3, $4, $5 FROM friendships
-    WHERE user_id = $1 AND friend_id = $2 FOR KEY SHARE
+    WHERE user_id = ANY ($1) AND friend_id = (SELECT id FROM users WHERE id = $2 FOR KEY SHARE)
+    ORDER BY user_id FOR KEY SHARE
     ON CONFLICT (recipient_id, sender_id) DO UPDATE
     SET event_id = $3, sent_at = $4, text = $5 WHERE notes.event_id <> $3`,
   listNotes: `
@@ -88,8 +90,8 @@ export function queriesOn(query) {
     deleteUnusedInvite: (userId) => run('deleteUnusedInvite', userId),
     deleteInvitesExpiredBy: (time) => sweep('sweepInvites', time),
 
-    holdNote: (userId, { fromUserId, id, sentAt, text }) =>
-      run('holdNote', userId, fromUserId, id, sentAt, text),
+    holdNote: (userIds, { fromUserId, id, sentAt, text }) =>
+      run('holdNote', userIds, fromUserId, id, sentAt, text),
     listNotes: async (userId, sentAfter) => (await run('listNotes', userId, sentAfter)).rows,
     deleteNotes: (userId, ids) => run('deleteNotes', userId, ids),
     deleteNotesSentBy: (time) => sweep('sweepNotes', time),
