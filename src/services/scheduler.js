@@ -14,7 +14,10 @@ export function createScheduler({ notifications, clock }) {
   async function sync(requests) {
     const pending = (await notifications.listPending()).filter(({ kind }) => kind !== 'friend');
     const isPending = (request) => pending.some(({ id }) => id === request.id);
-    const unwanted = pending.filter(({ id }) => !requests.some((request) => request.id === id));
+    distrust((request) => !isPending(request));
+    // One that is overdue is about to ring, unless the clock has moved since it was issued.
+    const wanted = requests.filter(({ id, at }) => !at || at > clock.now() || trusted.has(id));
+    const unwanted = pending.filter(({ id }) => !wanted.some((request) => request.id === id));
     let room = MAX_PENDING_REMINDERS - pending.filter(isReminder).length;
     let complete = true;
 
@@ -37,8 +40,7 @@ export function createScheduler({ notifications, clock }) {
       trusted.set(request.id, request);
     }
 
-    distrust((request) => !isPending(request));
-    for (const request of requests) {
+    for (const request of wanted) {
       const isInPlace = JSON.stringify(trusted.get(request.id)) === JSON.stringify(request);
       const isTooLate = request.at < clock.now() + MIN_LEAD;
       if (!isInPlace && !isTooLate) await issue(request).catch(noteFailure);

@@ -7,13 +7,10 @@ export function createNotes({ platform: { backend, clock, notifications }, store
 
   async function show(note) {
     if (friends().status !== 'on' || friends().shownNotes.includes(note.id)) return;
-    const request = friendNoteRequest(note);
-    // A kill can come between showing a note and recording that.
-    const shown = await notifications.listShown();
-    if (!shown.some(({ id }) => id === request.id) && store.getState().access.notifications) {
-      await notifications.schedule(request);
-    }
+    // Recorded first: a kill in between then costs a banner, where the other order would repeat one.
     await membership.updateWhileOn((current) => withNote(current, note));
+    if (store.getState().access.notifications)
+      await notifications.schedule(friendNoteRequest(note));
   }
 
   return {
