@@ -1,3 +1,5 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
 const BRAND_BLUE = '#1565C0';
 
 // Declared by Expo's template, or by push, badge, referrer and biometric libraries in its modules.
@@ -28,6 +30,13 @@ const UNUSED_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
+// expo-notifications always adds this. Legroom's notifications are all local.
+const withoutRemotePush = (config) =>
+  withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+
 module.exports = {
   name: 'Legroom',
   slug: 'legroom',
@@ -41,6 +50,9 @@ module.exports = {
     bundleIdentifier: 'app.legroom',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
 
@@ -57,6 +69,8 @@ module.exports = {
   },
 
   plugins: [
+    // Listed first, so that it runs last.
+    withoutRemotePush,
     'expo-background-task',
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

@@ -1,5 +1,9 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Rewrites Paper's barrel imports, so that only the components in use are shipped.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    // Rewrites Paper's barrel imports, so that only the components in use are shipped.
+    production: { plugins: ['react-native-paper/babel'] },
+    // Jest has no import() for the lazy screens.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

@@ -48,6 +48,14 @@ module.exports = defineConfig([
     rules: {
       'no-console': 'error',
       'react/jsx-no-literals': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXAttribute[name.name=/^(aria-label|label|title|text|body|hint|action|confirm)$/] > Literal',
+          message: 'Words belong in src/i18n.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         { name: 'date-fns', message: 'Import date-fns/<function>: the barrel ships them all.' },

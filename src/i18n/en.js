@@ -95,6 +95,7 @@ export const words = {
     shorter: 'Decrease cadence by 5 minutes',
     longer: 'Increase cadence by 5 minutes',
     labIdeal: 'lab ideal',
+    perWeek: (count) => `${breaks(count)} a week`,
     preview: (count, first, last) =>
       count === 1 ? `1 break a day, at ${first}` : `${count} breaks a day, ${first} to ${last}`,
   },
@@ -144,8 +145,8 @@ export const words = {
 
   break: {
     title: 'Break',
-    invitation: 'Your break has started. Put the phone down until the chime.',
-    noChime: 'Your break has started. Notifications are off, so there will be no chime.',
+    invitation: 'Break started. Put your phone down.',
+    noChime: 'Break started. Notifications are off, so there will be no chime.',
     timeLeft: (minutes) => `${counted('minute', 'minutes')(minutes)} left`,
     guided: 'Guided break',
     music: 'Music',
@@ -245,7 +246,7 @@ export const words = {
     noteWording: 'How your note reads',
     pronouns: { her: 'her', his: 'his', their: 'their' },
     noteExample: (name, pronoun) => `“${name} took ${pronoun} first break”`,
-    yourName: 'Your name',
+    yourName: '…',
     createCode: 'Create code',
     enterCode: 'Enter code',
     yourFriends: 'Your friends',

@@ -1,14 +1,14 @@
 import { getISODay } from 'date-fns/getISODay';
 import { words } from './en';
 
-const { weekdays, shortWeekdays, months, twelveHour } = words.calendar;
 const twoDigits = (number) => String(number).padStart(2, '0');
 
-export const weekdayName = (day) => weekdays[getISODay(day) - 1];
-export const shortWeekdayName = (day) => shortWeekdays[getISODay(day) - 1];
+export const weekdayName = (day) => words.calendar.weekdays[getISODay(day) - 1];
+export const shortWeekdayName = (day) => words.calendar.shortWeekdays[getISODay(day) - 1];
 
 /** "18 Jan" */
-export const shortDate = (day) => `${new Date(day).getDate()} ${months[new Date(day).getMonth()]}`;
+export const shortDate = (day) =>
+  `${new Date(day).getDate()} ${words.calendar.months[new Date(day).getMonth()]}`;
 
 /** "Monday 18 Jan" */
 export const longDate = (day) => `${weekdayName(day)} ${shortDate(day)}`;
@@ -18,7 +18,7 @@ export function timeFormats(uses24Hours) {
   const format = (hour, minute) =>
     uses24Hours
       ? `${twoDigits(hour)}:${twoDigits(minute)}`
-      : twelveHour(`${hour % 12 || 12}:${twoDigits(minute)}`, hour < 12);
+      : words.calendar.twelveHour(`${hour % 12 || 12}:${twoDigits(minute)}`, hour < 12);
   const clockTime = (stored) => format(...stored.split(':').map(Number));
 
   return {
