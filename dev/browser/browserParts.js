@@ -16,7 +16,9 @@ const storageUnder = (prefix) => ({
 
 /** The server lives in real time, so its instants are moved onto the phone's clock. */
 function backendOnPhoneTime(url, state) {
-  const backend = createBackend({ url, fetch: (...request) => fetch(...request) });
+  // The browser's cache would make one phone's held request queue behind the other's.
+  const uncached = (address, request) => fetch(address, { ...request, cache: 'no-store' });
+  const backend = createBackend({ url, fetch: uncached });
   const moved = (iso) => new Date(Date.parse(iso) + state.clockOffset).toISOString();
   return {
     ...backend,

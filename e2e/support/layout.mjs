@@ -52,7 +52,7 @@ export const findLayoutFaults = (page) =>
     }
 
     for (const text of shown('.app [dir=auto]:not(input)').filter((each) =>
-      each.innerText.trim(),
+      /[\p{L}\d]/u.test(each.innerText),
     )) {
       const range = document.createRange();
       range.selectNodeContents(text);

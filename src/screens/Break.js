@@ -5,11 +5,12 @@ import { CountdownRing } from '../components/break/CountdownRing';
 import { GuideControls } from '../components/break/GuideControls';
 import { MovementCard } from '../components/break/MovementCard';
 import { Action } from '../components/ui/Action';
-import { Announced } from '../components/ui/Announced';
+import { Copy } from '../components/ui/Copy';
 import { Page } from '../components/ui/Page';
 import { space } from '../constants/theme';
 import { BREAK_LENGTH, SECOND } from '../constants/timing';
 import { useLegroom, useSelected } from '../contexts/LegroomContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useNow } from '../hooks/useNow';
 import { words } from '../i18n/en';
 import { runningBreak, settleBreaks, timeLeft } from '../rules/breaks';
@@ -27,6 +28,8 @@ function Countdown({ left }) {
   const { actions } = useLegroom();
   const isGuided = useSelected(isGuideOn);
   const willChime = useSelected(({ access }) => access.notifications);
+  const invitation = willChime ? words.break.invitation : words.break.noChime;
+  useAnnouncement(invitation);
 
   return (
     <>
@@ -35,9 +38,9 @@ function Countdown({ left }) {
         {isGuided ? (
           <MovementCard elapsedSeconds={(BREAK_LENGTH - left) / SECOND} />
         ) : (
-          <Announced tone="onSurfaceVariant" centered>
-            {willChime ? words.break.invitation : words.break.noChime}
-          </Announced>
+          <Copy role="alert" tone="onSurfaceVariant" centered>
+            {invitation}
+          </Copy>
         )}
       </View>
       <GuideControls />

@@ -12,35 +12,32 @@ import { flex, Row } from '../ui/Row';
 
 const { min, max, step, labIdeal, hourly } = CADENCE;
 const SWIPES = { increment: step, decrement: -step };
-const THUMB_RADIUS = 10;
-const HALF_LABEL = 7;
+const THUMB = 20;
 
-const shareOfTrack = (minutes) => `${(minutes / (max - min)) * 100}%`;
-
-// Laid out in flow, so that large text makes room for itself.
-function Marks() {
-  const tick = [styles.tick, { backgroundColor: useTheme().colors.outline }];
+function Mark({ minutes, caption, style }) {
   return (
-    <View aria-hidden style={styles.marks}>
-      <Row gap={0}>
-        <View style={{ width: shareOfTrack(labIdeal - min) }} />
-        {[labIdeal, hourly].map((minutes) => (
-          <View key={minutes} style={{ width: shareOfTrack(hourly - labIdeal) }}>
-            <View style={tick} />
-            <Hint variant="labelMedium" style={styles.label}>
-              {minutes}
-            </Hint>
-          </View>
-        ))}
-      </Row>
-      <View style={{ marginLeft: shareOfTrack(labIdeal - min) }}>
-        <Hint variant="bodySmall" style={styles.caption}>
-          {words.schedule.labIdeal}
+    <View style={[styles.mark, style]}>
+      <View style={[styles.tick, { backgroundColor: useTheme().colors.outline }]} />
+      <Hint variant="labelMedium">{minutes}</Hint>
+      {caption && (
+        <Hint variant="bodySmall" centered>
+          {caption}
         </Hint>
-      </View>
+      )}
     </View>
   );
 }
+
+// Each mark is centred in its share of the track (20–40, 40–80), so large text has room to wrap.
+const Marks = () => (
+  <View aria-hidden style={styles.marks}>
+    <Mark minutes={labIdeal} caption={words.schedule.labIdeal} style={styles.firstShare} />
+    <View style={styles.doubleShare}>
+      <Mark minutes={hourly} style={{ marginRight: THUMB }} />
+    </View>
+    <View style={styles.doubleShare} />
+  </View>
+);
 
 export function CadenceField({ control, onCommit }) {
   const { colors } = useTheme();
@@ -60,7 +57,7 @@ export function CadenceField({ control, onCommit }) {
   });
 
   return (
-    <View>
+    <View style={styles.field}>
       <Row>
         <GlyphAction icon="minus" label={words.schedule.shorter} {...stepper(-step)} />
         <Copy variant="titleMedium" tone="primary" centered aria-live="polite" style={flex.fill}>
@@ -106,9 +103,11 @@ export function CadenceField({ control, onCommit }) {
 }
 
 const styles = StyleSheet.create({
+  field: { userSelect: 'none' },
   slider: { height: TOUCH_TARGET },
-  marks: { marginHorizontal: THUMB_RADIUS, marginTop: -12, pointerEvents: 'none' },
-  tick: { width: 2, height: 6, marginLeft: -1, marginBottom: 2 },
-  label: { marginLeft: -HALF_LABEL },
-  caption: { marginLeft: -3 * HALF_LABEL },
+  marks: { flexDirection: 'row', marginTop: -12, pointerEvents: 'none' },
+  firstShare: { flexGrow: 1, flexBasis: THUMB },
+  doubleShare: { flex: 2 },
+  mark: { alignItems: 'center' },
+  tick: { width: 2, height: 6, marginBottom: 2 },
 });

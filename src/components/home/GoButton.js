@@ -5,7 +5,7 @@ import { Copy } from '../ui/Copy';
 import { Glyph } from '../ui/Glyph';
 import { DIAGONAL } from '../ui/Page';
 
-const SIZE = 168;
+const SIZE = 184;
 
 export function GoButton({ label, onPress }) {
   return (
@@ -25,7 +25,12 @@ export function GoButton({ label, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'center', borderRadius: radius.round, boxShadow: shadow.raised },
+  button: {
+    alignSelf: 'center',
+    marginVertical: space.sm,
+    borderRadius: radius.round,
+    boxShadow: shadow.raised,
+  },
   pressed: { opacity: 0.9, transform: [{ scale: 0.96 }] },
   face: {
     width: SIZE,
