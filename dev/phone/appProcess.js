@@ -81,6 +81,7 @@ export function startAppProcess({ state, centre, now, isInForeground, parts, lau
     notifications: {
       ...gate('notifications', { schedule, cancel, dismiss, listPending, listShown }),
       hasTimeSensitive: state.system === 'ios',
+      rearmsWeekly: state.system === 'android',
       onTap(listener) {
         listeners.tap.push(listener);
         launchTaps.forEach((tap) => listener(tap));

@@ -151,6 +151,7 @@ export const words = {
     guided: 'Guided break',
     music: 'Music',
     next: (movement) => `Next: ${movement}`,
+    caution: 'Skip anything that hurts. Stop if you feel dizzy.',
     audioPaused: 'The routine is paused.',
     audioResume: 'Resume',
     audioUnavailable: 'Guided audio unavailable',

@@ -34,6 +34,7 @@ Notifications.setNotificationHandler({
 
 export const notifications = {
   hasTimeSensitive: Platform.OS === 'ios',
+  rearmsWeekly: Platform.OS === 'android',
 
   async schedule(request) {
     const { id, kind, title, body, timeSensitive } = request;

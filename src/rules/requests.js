@@ -2,7 +2,8 @@ import { SECOND } from '../constants/timing';
 import { words } from '../i18n/en';
 
 // A request is what the phone is asked to show: `{ id, kind, title, body, timeSensitive }`, plus
-// `at` (an instant) or `weekly` (an ISO weekday and a time). With neither it shows at once.
+// `at` (an instant) or `weekly` (an ISO weekday and a time, first due at `firstAt`). With neither
+// it shows at once.
 
 // The break's end wakes an open app at the very moment that the system is about to ring.
 const CHIME_GRACE = 10 * SECOND;
@@ -14,7 +15,7 @@ function reminderRequest({ notificationId, fireAt, repeats, weekday, minute }, i
     title: words.notification.reminderTitle,
     body: isLast ? words.notification.lastReminderBody : words.notification.reminderBody,
     ...(repeats
-      ? { weekly: { weekday, hour: Math.floor(minute / 60), minute: minute % 60 } }
+      ? { weekly: { weekday, hour: Math.floor(minute / 60), minute: minute % 60 }, firstAt: fireAt }
       : { at: fireAt }),
   };
 }

@@ -4,6 +4,7 @@ import { BREAK_LENGTH, MAX_PENDING_REMINDERS, SECOND } from '../constants/timing
 const MIN_LEAD = 2 * SECOND;
 
 const isReminder = ({ kind }) => kind === 'reminder';
+const fingerprint = (request) => JSON.stringify({ ...request, firstAt: undefined });
 
 /** Makes the phone's pending notifications match a list of requests. */
 export function createScheduler({ notifications, clock }) {
@@ -15,6 +16,7 @@ export function createScheduler({ notifications, clock }) {
     const pending = (await notifications.listPending()).filter(({ kind }) => kind !== 'friend');
     const isPending = (request) => pending.some(({ id }) => id === request.id);
     distrust((request) => !isPending(request));
+    if (notifications.rearmsWeekly) await distrustRearmed();
     // One that is overdue is about to ring, unless the clock has moved since it was issued.
     const wanted = requests.filter(({ id, at }) => !at || at > clock.now() || trusted.has(id));
     const unwanted = pending.filter(({ id }) => !wanted.some((request) => request.id === id));
@@ -41,7 +43,7 @@ export function createScheduler({ notifications, clock }) {
     }
 
     for (const request of wanted) {
-      const isInPlace = JSON.stringify(trusted.get(request.id)) === JSON.stringify(request);
+      const isInPlace = fingerprint(trusted.get(request.id)) === fingerprint(request);
       const isTooLate = request.at < clock.now() + MIN_LEAD;
       if (!isInPlace && !isTooLate) await issue(request).catch(noteFailure);
     }
@@ -52,6 +54,15 @@ export function createScheduler({ notifications, clock }) {
   /** Has the next sync issue the matching requests again. */
   function distrust(matches = () => true) {
     for (const [id, request] of trusted) if (matches(request)) trusted.delete(id);
+  }
+
+  // After each firing, Android arms a weekly request again by the zone and clock of that moment.
+  // One shown "in the future" fired while the clock was set ahead.
+  async function distrustRearmed() {
+    const early = (await notifications.listShown()).filter(
+      (each) => each.deliveredAt > clock.now(),
+    );
+    distrust(({ id, firstAt }) => firstAt <= clock.now() || early.some((each) => each.id === id));
   }
 
   async function dismiss(matches) {

@@ -22,7 +22,7 @@ export function MovementCard({ elapsedSeconds }) {
         <MovementFigure
           movement={current}
           size={96}
-          color={colors.onSurface}
+          color={colors.primary}
           accentColor={colors.secondary}
           furnitureColor={colors.outline}
         />
@@ -32,6 +32,9 @@ export function MovementCard({ elapsedSeconds }) {
           {next && <Hint>{words.break.next(movements[next].title)}</Hint>}
         </View>
       </Row>
+      <Hint variant="bodySmall" centered>
+        {words.break.caution}
+      </Hint>
     </Card>
   );
 }
