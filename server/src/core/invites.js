@@ -59,8 +59,9 @@ export function inviteCalls({ store, now }) {
     async redeemInvite(identity, typedCode) {
       await authenticate(store, identity);
       const code = readCode(typedCode);
-      if (!code)
+      if (!code) {
         throw new Refusal('invalid', { message: `code: not ${CODE_LENGTH} letters or digits` });
+      }
       const seen = await store.findInvite(code);
       if (!seen || seen.expiresAt <= now()) throw new Refusal('codeNotFound');
 

@@ -14,8 +14,8 @@ export async function listen(url, hear, log) {
   let client = await connect();
 
   // A connection that a firewall dropped says nothing until it is used.
-  const heartbeat = setInterval(() => check(client), HEARTBEAT_MS);
-  const check = (probed) => probed.query('SELECT').catch(() => probed.end());
+  const endIfSilent = (probed) => probed.query('SELECT').catch(() => probed.end());
+  const heartbeat = setInterval(() => endIfSilent(client), HEARTBEAT_MS);
 
   async function connect() {
     const fresh = new Client({ ...connectionTo(url), application_name: 'legroom listener' });
@@ -35,10 +35,10 @@ export async function listen(url, hear, log) {
     if (isClosed) return;
     log.warn('Lost the connection to the database');
     let fresh;
-    while (!fresh && !isClosed)
-      fresh = await sleep(RETRY_MS)
-        .then(connect)
-        .catch(() => null);
+    while (!fresh && !isClosed) {
+      await sleep(RETRY_MS);
+      fresh = await connect().catch(() => null);
+    }
     if (isClosed) return fresh?.end();
     client = fresh;
     log.info('Connected to the database again');
