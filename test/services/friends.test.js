@@ -113,6 +113,27 @@ test('a new name reaches friends, and removal is mutual', async () => {
   expect([listOn(ana), listOn(ben)]).toEqual([[], []]);
 });
 
+test('a friend added while a listFriends response is in flight appears without a wake', async () => {
+  const { ana, ben } = await twoPhones();
+  const { code } = (await ana.friends('createInvite')).result;
+  await ana.lock();
+
+  let isRedeemed = false;
+  ana.intercept = async (callName, proceed) => {
+    const response = await proceed();
+    if (callName === 'backend.listFriends' && !isRedeemed) {
+      isRedeemed = true;
+      await ben.friends('redeemInvite', code);
+    }
+    return response;
+  };
+  await ana.unlock();
+  // Lets the long poll's promise chain finish, which `settle` does not wait for.
+  await new Promise(setImmediate);
+
+  expect(listOn(ana)).toMatchObject([{ firstName: 'Ben' }]);
+});
+
 test('a failing server keeps the cached list, and does not read as offline', async () => {
   const { ana } = await twoFriends();
   ana.intercept = (name, proceed) =>

@@ -6,12 +6,12 @@ const retryDelay = (failures) => Math.min(2 ** failures * SECOND, MINUTE);
 /** Anything but a refusal from the server is the phone's keychain or storage failing. */
 export const reasonFor = (error) => error.reason ?? 'phone';
 
-/** Keeps in touch with the server: once a wake, and by a held request while the app is open. */
+/** Syncs with the server once per wake, and by long polling while the app is in the foreground. */
 export function createExchange(services, membership, inTurn) {
   const { platform, store } = services;
   const { backend, clock, lifecycle } = platform;
   const notes = createNotes(services, membership);
-  let held = null;
+  let pollController = null;
   let cancelRetry;
   let failures = 0;
   let nextRound = null;
@@ -21,8 +21,8 @@ export function createExchange(services, membership, inTurn) {
 
   function rest() {
     cancelRetry?.();
-    held?.abort();
-    held = null;
+    pollController?.abort();
+    pollController = null;
   }
 
   function retryLater() {
@@ -34,14 +34,21 @@ export function createExchange(services, membership, inTurn) {
     }
   }
 
-  async function listen(identity) {
-    if (held || status() !== 'on' || !lifecycle.isInForeground()) return;
-    held = new AbortController();
-    const { signal } = held;
+  async function startLongPoll(identity) {
+    if (pollController || status() !== 'on' || !lifecycle.isInForeground()) return;
+    pollController = new AbortController();
+    const { signal } = pollController;
+    const runUnlessAborted = (task) => inTurn(() => (signal.aborted ? undefined : task()));
+    let isListStale = false;
     try {
       while (!signal.aborted) {
-        const inbox = await backend.collectNotes(identity, { wait: true, signal });
-        await inTurn(() => signal.aborted || notes.receive(identity, inbox));
+        // The server reports `friendsChanged` only to an open poll, so it opens before the refresh.
+        const requests = [backend.collectNotes(identity, { wait: true, signal })];
+        if (isListStale) requests.push(runUnlessAborted(() => notes.refreshList(identity)));
+        const [inbox] = await Promise.all(requests);
+
+        await runUnlessAborted(() => notes.receiveNotes(identity, inbox.notes));
+        isListStale = inbox.friendsChanged || inbox.notes.length > 0;
         failures = 0;
       }
     } catch {
@@ -49,21 +56,22 @@ export function createExchange(services, membership, inTurn) {
     }
   }
 
-  async function swapNotes(identity) {
-    // A send that is refused must not keep friends' notes from arriving.
+  async function fetchUpdates(identity) {
+    const inbox = await backend.collectNotes(identity);
+    await notes.receiveNotes(identity, inbox.notes);
+    startLongPoll(identity);
+    await notes.refreshList(identity);
+  }
+
+  async function syncNotes(identity) {
     try {
       await notes.sendQueued(identity);
     } catch (error) {
-      if (error.reason !== 'offline') await collect(identity);
+      // A rejected send must not block incoming notes.
+      if (error.reason !== 'offline') await fetchUpdates(identity);
       throw error;
     }
-    await collect(identity);
-    listen(identity);
-  }
-
-  async function collect(identity) {
-    const inbox = await backend.collectNotes(identity);
-    await notes.receive(identity, { ...inbox, friendsChanged: true });
+    await fetchUpdates(identity);
   }
 
   async function round() {
@@ -71,7 +79,7 @@ export function createExchange(services, membership, inTurn) {
     cancelRetry?.();
     if (!backend || status() === 'off') return rest();
     try {
-      await (status() === 'leaving' ? membership.finishLeaving() : membership.asMember(swapNotes));
+      await (status() === 'leaving' ? membership.finishLeaving() : membership.asMember(syncNotes));
       setLink({ connected: true, synced: true, problem: null });
     } catch (error) {
       setLink({ synced: true, problem: reasonFor(error) });

@@ -13,6 +13,11 @@ export function createNotes({ platform: { backend, clock, notifications }, store
       await notifications.schedule(friendNoteRequest(note));
   }
 
+  async function refreshList(identity) {
+    const list = await backend.listFriends(identity);
+    await membership.updateWhileOn((current) => mergeList(current, list));
+  }
+
   return {
     async sendQueued(identity) {
       const event = eventToSend(friends(), clock.now());
@@ -26,15 +31,14 @@ export function createNotes({ platform: { backend, clock, notifications }, store
       );
     },
 
-    /** Takes in an inbox. The list comes first, so that a new friend's note finds its row. */
-    async receive(identity, { notes, friendsChanged }) {
-      const isStranger = ({ fromUserId }) =>
-        !friends().list.some(({ friendUserId }) => friendUserId === fromUserId);
-      if (friendsChanged || notes.some(isStranger)) {
-        const list = await backend.listFriends(identity);
-        await membership.updateWhileOn((current) => mergeList(current, list));
-      }
+    refreshList,
+
+    async receiveNotes(identity, notes) {
       if (notes.length === 0) return;
+      const hasUnknownSender = ({ fromUserId }) =>
+        !friends().list.some(({ friendUserId }) => friendUserId === fromUserId);
+      // `withNote` sets `lastBreakDate` only for a sender who is in the cached list.
+      if (notes.some(hasUnknownSender)) await refreshList(identity);
 
       for (const note of notes) await show(note);
       const ids = notes.map(({ id }) => id);
