@@ -4,5 +4,6 @@ const phoneConfig = require('../metro.config');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [phoneConfig.projectRoot];
 config.resolver.blockList = phoneConfig.resolver.blockList;
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
 
 module.exports = config;

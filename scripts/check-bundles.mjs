@@ -1,15 +1,31 @@
-// Fails if a phone bundle, as exported to dist/ with source maps, holds anything but the app.
+// Checks the source maps of the iOS and Android bundles in dist/ for modules that must not ship.
 import { readdirSync, readFileSync } from 'node:fs';
 
-const STRAY = /^\/?(dev|test|e2e|bench|scripts|server\/(?!protocol))|MaterialCommunityIcons\.json/;
+const REQUIRED_MODULE = '/src/platform/phone.js';
+const FORBIDDEN_PATTERNS = [
+  /^\/?(dev|test|e2e|bench|scripts)\//,
+  /^\/?server\/(?!protocol)/,
+  // Either of these means that a whole library was bundled instead of the parts in use.
+  /MaterialCommunityIcons\.json/,
+  /react-native-paper\/(src|lib\/\w+)\/index/,
+];
 
-for (const system of ['ios', 'android']) {
-  const folder = `dist/_expo/static/js/${system}`;
-  const map = readdirSync(folder).find((name) => name.endsWith('.map'));
-  const { sources } = JSON.parse(readFileSync(`${folder}/${map}`));
+const isForbidden = (modulePath) => FORBIDDEN_PATTERNS.some((pattern) => pattern.test(modulePath));
 
-  if (!sources.includes('/src/platform/phone.js')) throw new Error(`${system}: no phone platform`);
-  const strays = sources.filter((source) => STRAY.test(source));
-  if (strays.length > 0) throw new Error(`${system} ships ${strays.join(', ')}`);
-  console.log(`${system}: ${sources.length} modules, none from dev/`);
+function readModulePaths(platform) {
+  const bundleDirectory = `dist/_expo/static/js/${platform}`;
+  const sourceMapName = readdirSync(bundleDirectory).find((name) => name.endsWith('.map'));
+  return JSON.parse(readFileSync(`${bundleDirectory}/${sourceMapName}`)).sources;
+}
+
+for (const platform of ['ios', 'android']) {
+  const modulePaths = readModulePaths(platform);
+  if (!modulePaths.includes(REQUIRED_MODULE)) {
+    throw new Error(`The ${platform} bundle is missing ${REQUIRED_MODULE}`);
+  }
+  const forbiddenPaths = modulePaths.filter(isForbidden);
+  if (forbiddenPaths.length > 0) {
+    throw new Error(`The ${platform} bundle has forbidden modules: ${forbiddenPaths.join(', ')}`);
+  }
+  console.log(`${platform}: ${modulePaths.length} modules, none forbidden`);
 }

@@ -68,6 +68,10 @@
   background: Canvas;
   font: inherit;
 }
+.panel form input {
+  flex: 1 0 60%;
+  margin-right: 30%;
+}
 .panel a {
   color: light-dark(#1565c0, #90caf9);
 }

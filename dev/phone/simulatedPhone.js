@@ -1,8 +1,14 @@
 import { startAppProcess } from './appProcess';
 import { createNotificationCentre } from './notificationCentre';
 
-const currentZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 const toIso = (instant) => new Date(instant).toISOString();
+
+/** Identifies the time zone by two UTC offsets. Initialising Intl would add to start-up time. */
+function getZoneKey() {
+  const januaryOffset = new Date(2027, 0).getTimezoneOffset();
+  const julyOffset = new Date(2027, 6).getTimezoneOffset();
+  return `${januaryOffset},${julyOffset}`;
+}
 
 function toInstant(localTime) {
   const instant = new Date(localTime).getTime();
@@ -13,7 +19,7 @@ function toInstant(localTime) {
 /** Plain data, so that the preview can keep it across reloads. */
 export const newPhoneState = () => ({
   system: 'ios',
-  zone: currentZone(),
+  zone: getZoneKey(),
   cachesZone: false,
   uses24Hours: true,
   firstWeekday: 1,
@@ -100,8 +106,8 @@ export function createSimulatedPhone({ state, parts, realNow, onChange = () => {
   const action =
     (act) =>
     async (...args) => {
-      if (state.zone !== currentZone()) {
-        state.zone = currentZone();
+      if (state.zone !== getZoneKey()) {
+        state.zone = getZoneKey();
         centre.followWallClock(0);
       }
       await settle();

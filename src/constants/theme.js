@@ -1,4 +1,4 @@
-import { MD3LightTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
 export const radius = { field: 8, card: 12, raised: 16, round: 999 };
@@ -70,7 +70,8 @@ const font = (weight, fontSize, lineHeight) => ({
 });
 
 const fonts = {
-  ...MD3LightTheme.fonts,
+  // Paper's Babel plugin has no mapping for MD3LightTheme, so importing it bundles all of Paper.
+  ...configureFonts(),
   default: font('regular'),
   displayLarge: font('bold', 52, 60),
   displaySmall: font('bold', 32, 40),
