@@ -3,9 +3,9 @@ import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
-import { withErrorBoundary } from 'react-error-boundary';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, Portal } from 'react-native-paper';
 import { SaveFailure } from './src/components/SaveFailure';
 import { glyphFont } from './src/components/ui/Glyph';
 import { themes, typeface } from './src/constants/theme';
@@ -23,11 +23,9 @@ const FONTS = {
 
 preventAutoHideAsync();
 
-const GuardedNavigation = withErrorBoundary(Navigation, {
-  fallbackRender: ({ resetErrorBoundary }) => (
-    <Recovery message={words.recovery.crashed} onRetry={resetErrorBoundary} />
-  ),
-});
+function RenderErrorFallback({ resetErrorBoundary }) {
+  return <Recovery message={words.recovery.crashed} onRetry={resetErrorBoundary} />;
+}
 
 function useChosenTheme() {
   const { platform } = useLegroom();
@@ -62,7 +60,12 @@ function Shell() {
     <PaperProvider theme={theme}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
       {phase === 'ready' ? (
-        <GuardedNavigation />
+        <ErrorBoundary FallbackComponent={RenderErrorFallback}>
+          {/* Dialogs render in the nearest host, and PaperProvider's is outside the boundary. */}
+          <Portal.Host>
+            <Navigation />
+          </Portal.Host>
+        </ErrorBoundary>
       ) : (
         <Recovery message={words.recovery.unavailable} onRetry={refresh} />
       )}
