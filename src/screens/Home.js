@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { GoButton } from '../components/home/GoButton';
 import { StatusCard } from '../components/home/StatusCard';
 import { TodayCard } from '../components/home/TodayCard';
@@ -29,6 +30,8 @@ export default function Home({ navigation }) {
   };
   const now = useNow((instant) => nextHomeChange(state, instant));
   const running = runningBreak(state.activity.breaks, now);
+  // False in the first render only, so that the state line and the buttons are committed first.
+  const showsSummaryCards = useDeferredValue(true, false);
 
   const sessionButton = isSessionActive(state.session, now)
     ? { icon: 'stop-circle-outline', label: words.home.endSession, onPress: actions.endSession }
@@ -50,12 +53,16 @@ export default function Home({ navigation }) {
       <StatusCard state={state} now={now} />
       <GoButton label={words.home.takeBreak} onPress={actions.takeBreak} />
       <Action {...sessionButton} />
-      <TodayCard timeline={todayTimeline(state, now)} />
-      <WeekCard
-        week={weekOf(now, firstWeekday, countByDate(state.activity.breaks))}
-        today={dateKey(now)}
-        onPress={() => navigation.navigate('History')}
-      />
+      {showsSummaryCards && (
+        <>
+          <TodayCard timeline={todayTimeline(state, now)} />
+          <WeekCard
+            week={weekOf(now, firstWeekday, countByDate(state.activity.breaks))}
+            today={dateKey(now)}
+            onPress={() => navigation.navigate('History')}
+          />
+        </>
+      )}
     </Page>
   );
 }
