@@ -1,4 +1,3 @@
-import { useFonts } from 'expo-font';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -7,19 +6,11 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 import { PaperProvider, Portal } from 'react-native-paper';
 import { SaveFailure } from './src/components/SaveFailure';
-import { glyphFont } from './src/components/ui/Glyph';
-import { themes, typeface } from './src/constants/theme';
+import { themes } from './src/constants/theme';
 import { LegroomContext, useLegroom, useSelected } from './src/contexts/LegroomContext';
 import { words } from './src/i18n/en';
 import { Navigation } from './src/navigation/Navigation';
 import Recovery from './src/screens/Recovery';
-
-const FONTS = {
-  ...glyphFont,
-  [typeface.regular]: require('./assets/fonts/Roboto_400Regular.ttf'),
-  [typeface.medium]: require('./assets/fonts/Roboto_500Medium.ttf'),
-  [typeface.bold]: require('./assets/fonts/Roboto_700Bold.ttf'),
-};
 
 preventAutoHideAsync();
 
@@ -48,8 +39,7 @@ function Shell() {
   const { refresh } = useLegroom();
   const theme = useChosenTheme();
   const phase = useSelected((state) => state.phase);
-  const [areFontsLoaded, fontError] = useFonts(FONTS);
-  const isReady = phase !== 'loading' && (areFontsLoaded || fontError !== null);
+  const isReady = phase !== 'loading';
 
   useEffect(() => {
     if (isReady) hideAsync();

@@ -72,6 +72,7 @@ module.exports = {
     // Listed first, so that it runs last.
     withoutRemotePush,
     'expo-background-task',
+    ['expo-font', { fonts: ['./assets/fonts'] }],
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [

@@ -21,7 +21,7 @@
 .banner,
 .picker {
   font:
-    14px/1.4 Roboto_400,
+    14px/1.4 Roboto-Regular,
     system-ui,
     sans-serif;
 }

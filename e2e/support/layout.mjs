@@ -27,7 +27,7 @@ export const scaleText = (page, factor) =>
         const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
         return { element, fontSize, lineHeight, fontFamily };
       })
-      .filter(({ fontFamily }) => !fontFamily.includes('glyphs'));
+      .filter(({ fontFamily }) => !fontFamily.includes('MaterialDesignIcons'));
     for (const { element, fontSize, lineHeight } of texts) {
       element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
       if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;

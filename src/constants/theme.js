@@ -5,7 +5,7 @@ export const radius = { field: 8, card: 12, raised: 16, round: 999 };
 export const TOUCH_TARGET = 48;
 export const PAGE_WIDTH = 600;
 
-export const typeface = { regular: 'Roboto_400', medium: 'Roboto_500', bold: 'Roboto_700' };
+const FONT_FAMILIES = { regular: 'Roboto-Regular', medium: 'Roboto-Medium', bold: 'Roboto-Bold' };
 
 const LIGHT = {
   primary: '#1565C0',
@@ -63,7 +63,7 @@ export const shadow = {
 
 // Each weight is a family of its own; asking for a weight on top would fake a bolder one.
 const font = (weight, fontSize, lineHeight) => ({
-  fontFamily: typeface[weight],
+  fontFamily: FONT_FAMILIES[weight],
   fontWeight: 'normal',
   letterSpacing: 0,
   ...(fontSize && { fontSize, lineHeight }),

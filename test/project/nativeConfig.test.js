@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import { openSync } from 'fontkit';
 
 const introspected = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
   env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
@@ -47,7 +48,20 @@ test('no hosted service is configured', () => {
   expect(JSON.stringify(config)).not.toMatch(/googleServicesFile|projectId/);
 });
 
-test('the icons, the splash and the chime exist', () => {
+describe.each(['Roboto-Regular', 'Roboto-Medium', 'Roboto-Bold', 'MaterialDesignIcons'])(
+  'the font %s',
+  (fontFamily) => {
+    test('is embedded in the iOS build', () => {
+      expect(ios.infoPlist.UIAppFonts).toContain(`${fontFamily}.ttf`);
+    });
+
+    test('has a PostScript name equal to its file name', () => {
+      expect(openSync(`assets/fonts/${fontFamily}.ttf`).postscriptName).toBe(fontFamily);
+    });
+  },
+);
+
+test('the icons, the splash, the chime and the fonts exist', () => {
   const paths = new Set(JSON.stringify(config).match(/\.\/assets\/[^"]+/g));
-  expect([...paths].filter(existsSync)).toHaveLength(5);
+  expect([...paths].filter(existsSync)).toHaveLength(6);
 });

@@ -4,11 +4,9 @@ import { useTheme } from 'react-native-paper';
 // MaterialCommunityIcons, cut down to constants/glyphNames.json by `npm run fonts`.
 const Icons = createIconSet(
   require('../../../assets/fonts/glyphs.json'),
-  'legroom-glyphs',
-  require('../../../assets/fonts/glyphs.ttf'),
+  'MaterialDesignIcons',
+  require('../../../assets/fonts/MaterialDesignIcons.ttf'),
 );
-
-export const glyphFont = Icons.font;
 
 /** A decorative icon. `tone` names a colour of the theme. */
 export function Glyph({ icon, size = 24, tone = 'onSurfaceVariant', color }) {
