@@ -1,9 +1,1 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const phoneConfig = require('../metro.config');
-
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [phoneConfig.projectRoot];
-config.resolver.blockList = phoneConfig.resolver.blockList;
-config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
-
-module.exports = config;
+module.exports = require('./createMetroConfig')(__dirname);
