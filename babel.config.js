@@ -3,7 +3,5 @@ module.exports = {
   env: {
     // Rewrites Paper's barrel imports, so that only the components in use are shipped.
     production: { plugins: ['react-native-paper/babel'] },
-    // Jest has no import() for the lazy screens.
-    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
   },
 };

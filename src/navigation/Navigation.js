@@ -5,40 +5,35 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { lazy, Suspense, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTheme } from 'react-native-paper';
 import { flex } from '../components/ui/Row';
 import { useLegroom, useSelected } from '../contexts/LegroomContext';
 import Home from '../screens/Home';
 import { TabBar } from './TabBar';
 
-// Only Home is loaded at the start.
-const Break = lazy(() => import('../screens/Break'));
-const DayHours = lazy(() => import('../screens/DayHours'));
-const Friends = lazy(() => import('../screens/Friends'));
-const History = lazy(() => import('../screens/History'));
-const Invite = lazy(() => import('../screens/Invite'));
-const Onboarding = lazy(() => import('../screens/Onboarding'));
-const QuietTime = lazy(() => import('../screens/QuietTime'));
-const Settings = lazy(() => import('../screens/Settings'));
-const Why = lazy(() => import('../screens/Why'));
+// Loaded on first navigation. React.lazy would hold each screen behind a fallback for 300 ms.
+const loadBreak = () => require('../screens/Break').default;
+const loadDayHours = () => require('../screens/DayHours').default;
+const loadFriends = () => require('../screens/Friends').default;
+const loadHistory = () => require('../screens/History').default;
+const loadInvite = () => require('../screens/Invite').default;
+const loadOnboarding = () => require('../screens/Onboarding').default;
+const loadQuietTime = () => require('../screens/QuietTime').default;
+const loadSettings = () => require('../screens/Settings').default;
+const loadWhy = () => require('../screens/Why').default;
 
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
 
-const suspend = ({ children }) => <Suspense>{children}</Suspense>;
 const renderTabBar = (props) => <TabBar {...props} />;
 
 function Tabs() {
   return (
-    <Tab.Navigator
-      tabBar={renderTabBar}
-      screenLayout={suspend}
-      screenOptions={{ headerShown: false }}
-    >
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={Home} />
-      <Tab.Screen name="Friends" component={Friends} />
-      <Tab.Screen name="Settings" component={Settings} />
+      <Tab.Screen name="Friends" getComponent={loadFriends} />
+      <Tab.Screen name="Settings" getComponent={loadSettings} />
     </Tab.Navigator>
   );
 }
@@ -79,22 +74,19 @@ export function Navigation() {
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator
-        screenLayout={suspend}
-        screenOptions={{ headerShown: false, cardStyle: flex.fill }}
-      >
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: flex.fill }}>
         {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="Break" component={Break} />
-            <Stack.Screen name="History" component={History} />
-            <Stack.Screen name="Invite" component={Invite} />
-            <Stack.Screen name="QuietTime" component={QuietTime} />
-            <Stack.Screen name="DayHours" component={DayHours} />
-            <Stack.Screen name="Why" component={Why} />
+            <Stack.Screen name="Break" getComponent={loadBreak} />
+            <Stack.Screen name="History" getComponent={loadHistory} />
+            <Stack.Screen name="Invite" getComponent={loadInvite} />
+            <Stack.Screen name="QuietTime" getComponent={loadQuietTime} />
+            <Stack.Screen name="DayHours" getComponent={loadDayHours} />
+            <Stack.Screen name="Why" getComponent={loadWhy} />
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={Onboarding} />
+          <Stack.Screen name="Onboarding" getComponent={loadOnboarding} />
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -8,7 +8,7 @@ import { PickerPrompt } from '../fields/PickerPrompt';
 import { ListRow } from '../ui/ListRow';
 import { Prompt } from '../ui/Prompt';
 
-export default function PausePrompt({ onClose }) {
+export function PausePrompt({ onClose }) {
   const { actions, platform } = useLegroom();
   const [isPickingDate, setPickingDate] = useState(false);
   const tomorrow = () => new Date(nextMidnight(platform.clock.now()));

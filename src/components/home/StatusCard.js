@@ -1,4 +1,4 @@
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
 import { useLegroom } from '../../contexts/LegroomContext';
@@ -11,9 +11,8 @@ import { Action } from '../ui/Action';
 import { Card } from '../ui/Card';
 import { Copy, Heading, Hint } from '../ui/Copy';
 import { flex, Row } from '../ui/Row';
+import { PausePrompt } from './PausePrompt';
 import { stateLine } from './stateLine';
-
-const PausePrompt = lazy(() => import('./PausePrompt'));
 
 export function StatusCard({ state, now }) {
   const { actions } = useLegroom();
@@ -38,9 +37,7 @@ export function StatusCard({ state, now }) {
           {detail}
         </Hint>
       ))}
-      <Suspense>
-        {isChoosingPause && <PausePrompt onClose={() => setChoosingPause(false)} />}
-      </Suspense>
+      {isChoosingPause && <PausePrompt onClose={() => setChoosingPause(false)} />}
     </Card>
   );
 }
