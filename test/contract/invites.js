@@ -16,7 +16,7 @@ export function inviteContract(world) {
   test('a code has six unmistakable characters and lasts 24 hours', async () => {
     const invite = await world.backend.createInvite(ana);
     expect(invite).toEqual({
-      code: expect.stringMatching(/^[A-HJKMNP-Y234679]{6}$/),
+      code: expect.stringMatching(/^[A-HJKMNP-TV-Y234679]{6}$/),
       expiresAt: INSTANT,
     });
     expect((Date.parse(invite.expiresAt) - world.now()) / 3_600_000).toBeCloseTo(24, 1);

@@ -3,8 +3,8 @@ import { randomInt } from 'node:crypto';
 import { CODE_LENGTH, MAX_FRIENDS, readCode, Refusal } from '../../protocol/index.js';
 import { authenticate, changeAs } from './credentials.js';
 
-// Without 0 O 1 I L, and without 5, 8 and Z, which pass for S, B and 2.
-const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXY234679';
+// Excludes the ambiguous 0, O, 1, I, L, 5 (S), 8 (B) and Z (2), and U, which spells obscenities.
+const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTVWXY234679';
 const HOUR_MS = 3_600_000;
 const CODE_LIFETIME_MS = 24 * HOUR_MS;
 
