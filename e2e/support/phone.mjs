@@ -46,7 +46,7 @@ export async function openPhone(page, options = {}) {
 
     async onboard() {
       await phone.press('Save');
-      await phone.sees('Take a break now');
+      await phone.sees('This week');
       return phone;
     },
 

@@ -53,7 +53,12 @@ export const STATES = {
   'home-session': inOrder(lived, press('Start 4-hour session')),
   'home-on-break': inOrder(onBreak, press('Back')),
   'home-denied': inOrder(home, configure({ permission: 'denied' })),
-  'home-damaged': inOrder(home, (phone) => phone.relaunchWith({ activity: '{' }), sees('OK')),
+  'home-damaged': inOrder(
+    home,
+    (phone) => phone.relaunchWith({ activity: '{' }),
+    sees('OK'),
+    sees('This week'),
+  ),
   'home-save-failed': inOrder(home, failStorage('setItem'), press('Start 4-hour session')),
   'pause-choices': inOrder(home, press('Pause'), sees('One hour')),
   'pause-date': inOrder(home, press('Pause'), press('Until a date')),

@@ -3,7 +3,7 @@ import { configureFonts } from 'react-native-paper';
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
 export const radius = { field: 8, card: 12, raised: 16, round: 999 };
 export const TOUCH_TARGET = 48;
-export const PAGE_WIDTH = 600;
+export const PAGE_WIDTH = 660;
 
 const FONT_FAMILIES = { regular: 'Roboto-Regular', medium: 'Roboto-Medium', bold: 'Roboto-Bold' };
 

@@ -11,6 +11,9 @@ import { Copy, Heading, Hint } from '../ui/Copy';
 import { Spinner } from '../ui/Spinner';
 import { RefusalNotice } from './RefusalNotice';
 
+// The largest scale at which six characters fit on one line of a 320-point screen.
+const MAX_CODE_FONT_SCALE = 1.35;
+
 export function OwnCode() {
   const { friends, platform } = useLegroom();
   const { time } = useCalendar();
@@ -34,6 +37,7 @@ export function OwnCode() {
           tone="primary"
           centered
           selectable
+          maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
           role="img"
           aria-label={words.invite.spelled(code)}
           style={styles.code}
