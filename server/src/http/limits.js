@@ -3,7 +3,7 @@ import { Refusal } from '../../protocol/index.js';
 const byUser = (request) => request.identity.userId;
 
 // Those without a key generator count by address, and leave room for an office behind one.
-export const LIMITS = {
+const LIMITS = {
   newUsersByAddress: { max: 1000, timeWindow: '1 hour' },
   wrongCodesByAddress: { max: 100, timeWindow: '10 minutes' },
   wrongCodesByUser: { max: 10, timeWindow: '10 minutes', keyGenerator: byUser },
