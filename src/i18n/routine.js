@@ -3,7 +3,7 @@
 export const movements = {
   standTall: {
     title: 'Stand tall',
-    hint: 'Skip anything that hurts, and stop if you feel dizzy.',
+    hint: 'Stand up when you’re ready.',
     speech: [
       { offset: 1, text: "Time to move. Stand up when you're ready." },
       { offset: 7, text: 'Skip anything that hurts, and stop if you feel dizzy.' },
@@ -11,7 +11,7 @@ export const movements = {
   },
   sitTall: {
     title: 'Sit tall',
-    hint: 'Use a steady chair. Skip what hurts, and stop if dizzy.',
+    hint: 'Sit up straight, in a chair that will stay still.',
     speech: [
       { offset: 1, text: 'Time to move. Sit up straight, in a chair that will stay still.' },
       { offset: 9, text: 'Skip anything that hurts, and stop if you feel dizzy.' },
