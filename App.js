@@ -2,7 +2,7 @@ import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { withErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 import { PaperProvider, Portal } from 'react-native-paper';
 import { SaveFailure } from './src/components/SaveFailure';
@@ -17,6 +17,19 @@ preventAutoHideAsync();
 function RenderErrorFallback({ resetErrorBoundary }) {
   return <Recovery message={words.recovery.crashed} onRetry={resetErrorBoundary} />;
 }
+
+// Dialogs render in the nearest portal host, and PaperProvider's is outside the error boundary.
+function NavigationWithDialogs() {
+  return (
+    <Portal.Host>
+      <Navigation />
+    </Portal.Host>
+  );
+}
+
+const GuardedNavigation = withErrorBoundary(NavigationWithDialogs, {
+  FallbackComponent: RenderErrorFallback,
+});
 
 function useChosenTheme() {
   const { platform } = useLegroom();
@@ -50,12 +63,7 @@ function Shell() {
     <PaperProvider theme={theme}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
       {phase === 'ready' ? (
-        <ErrorBoundary FallbackComponent={RenderErrorFallback}>
-          {/* Dialogs render in the nearest host, and PaperProvider's is outside the boundary. */}
-          <Portal.Host>
-            <Navigation />
-          </Portal.Host>
-        </ErrorBoundary>
+        <GuardedNavigation />
       ) : (
         <Recovery message={words.recovery.unavailable} onRetry={refresh} />
       )}
