@@ -1,7 +1,6 @@
+import { toIso } from '../../src/rules/wallClock';
 import { startAppProcess } from './appProcess';
 import { createNotificationCentre } from './notificationCentre';
-
-const toIso = (instant) => new Date(instant).toISOString();
 
 /** Identifies the time zone by two UTC offsets. Initialising Intl would add to start-up time. */
 function getZoneKey() {

@@ -1,9 +1,10 @@
-// Renders the app's icons from assets/brand/mark.svg, with the Chromium on PATH.
+// Renders the app's icons from assets/brand/mark.svg with Chromium.
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import { chromium } from '@playwright/test';
-import which from 'which';
+
+import { launchOptions } from '../../e2e/support/browser.mjs';
 
 const brandFile = (name) => fileURLToPath(new URL(`../../assets/brand/${name}`, import.meta.url));
 
@@ -23,7 +24,7 @@ const IMAGES = [
 ];
 
 const mark = readFileSync(brandFile('mark.svg'), 'utf8');
-const browser = await chromium.launch({ executablePath: which.sync('chromium') });
+const browser = await chromium.launch(launchOptions);
 const page = await browser.newPage();
 
 for (const { name, size, scale, style } of IMAGES) {
