@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 const REQUIRED_MODULE = '/src/platform/phone.js';
 const FORBIDDEN_PATTERNS = [
-  /^\/?(dev|test|e2e|bench|scripts)\//,
+  /^\/?(dev|test|e2e|bench|scripts)/,
   /^\/?server\/(?!protocol)/,
   // Either of these means that a whole library was bundled instead of the parts in use.
   /MaterialCommunityIcons\.json/,

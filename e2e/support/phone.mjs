@@ -46,6 +46,7 @@ export async function openPhone(page, options = {}) {
 
     async onboard() {
       await phone.press('Save');
+      await phone.sees('Take a break now');
       await phone.sees('This week');
       return phone;
     },
