@@ -48,6 +48,7 @@ export function createExchange(services, membership, inTurn) {
         const [inbox] = await Promise.all(requests);
 
         await runUnlessAborted(() => notes.receiveNotes(identity, inbox.notes));
+        // No poll was open while the notes were confirmed, so a change may have been missed.
         isListStale = inbox.friendsChanged || inbox.notes.length > 0;
         failures = 0;
       }
